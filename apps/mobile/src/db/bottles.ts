@@ -1,0 +1,76 @@
+import {
+  DAY_MS,
+  isLive,
+  newestFirst,
+  reviseBottle,
+  type Bottle,
+  type BottleChanges,
+  type TimeSpan,
+} from '@milkmark/core';
+import { daysNewestFirst } from './dayIndex';
+import type { DayRecord } from './dayRecord';
+import { utcDayOf, utcDaysOver } from './format';
+import type { Transaction } from './Transaction';
+
+const TOMBSTONE_LIFETIME_MS = 30 * DAY_MS;
+
+/** The time says which day's value holds the bottle. */
+export type BottleRef = Pick<Bottle, 'id' | 'loggedAt'>;
+
+export class BottleGoneError extends Error {}
+
+export function liveBottlesOf(records: Iterable<DayRecord>): Bottle[] {
+  return newestFirst([...records].flatMap((record) => record.bottles).filter(isLive));
+}
+
+/** Whole UTC days, so the result may reach a little past the span. */
+export async function readBottlesAround(
+  transaction: Transaction,
+  span: TimeSpan,
+): Promise<Bottle[]> {
+  return liveBottlesOf((await transaction.readDays(utcDaysOver(span))).values());
+}
+
+/** Adds the bottle, or replaces the one with its id, so that a retry can't double it. */
+export async function putBottle(transaction: Transaction, bottle: Bottle): Promise<void> {
+  const day = utcDayOf(bottle.loggedAt);
+  const record = await transaction.readDay(day);
+  const others = record.bottles.filter(({ id }) => id !== bottle.id);
+  transaction.writeDay(day, { ...record, bottles: [...others, bottle] });
+}
+
+/** Leaves no tombstone. Resolves to the bottle as it was stored. */
+export async function removeBottle(
+  transaction: Transaction,
+  ref: BottleRef,
+): Promise<Bottle | undefined> {
+  const day = utcDayOf(ref.loggedAt);
+  const record = await transaction.readDay(day);
+  const stored = record.bottles.find(({ id }) => id === ref.id);
+  if (stored) {
+    const bottles = record.bottles.filter((bottle) => bottle !== stored);
+    transaction.writeDay(day, { ...record, bottles });
+  }
+  return stored;
+}
+
+export async function changeBottle(
+  transaction: Transaction,
+  ref: BottleRef,
+  changes: BottleChanges,
+): Promise<void> {
+  const stored = await removeBottle(transaction, ref);
+  if (!stored || !isLive(stored)) throw new BottleGoneError(ref.id);
+  await putBottle(transaction, reviseBottle(stored, changes, transaction.now));
+}
+
+export async function purgeTombstones(transaction: Transaction): Promise<void> {
+  const cutoff = transaction.now - TOMBSTONE_LIFETIME_MS;
+  const days = await transaction.readDays([...daysNewestFirst(transaction.index.withTombstones)]);
+  for (const [day, record] of days) {
+    const bottles = record.bottles.filter(
+      ({ deletedAt }) => deletedAt === null || Date.parse(deletedAt) > cutoff,
+    );
+    if (bottles.length < record.bottles.length) transaction.writeDay(day, { ...record, bottles });
+  }
+}
