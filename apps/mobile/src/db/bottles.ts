@@ -9,15 +9,13 @@ import {
 } from '@milkmark/core';
 import { daysNewestFirst } from './dayIndex';
 import type { DayRecord } from './dayRecord';
-import { utcDayOf, utcDaysOver } from './format';
+import { utcDayOf, utcDaysOver, type UtcDay } from './format';
 import type { Transaction } from './Transaction';
 
 const TOMBSTONE_LIFETIME_MS = 30 * DAY_MS;
 
 /** The time says which day's value holds the bottle. */
 export type BottleRef = Pick<Bottle, 'id' | 'loggedAt'>;
-
-export class BottleGoneError extends Error {}
 
 export function liveBottlesOf(records: Iterable<DayRecord>): Bottle[] {
   return newestFirst([...records].flatMap((record) => record.bottles).filter(isLive));
@@ -54,14 +52,34 @@ export async function removeBottle(
   return stored;
 }
 
+async function findBottle(
+  transaction: Transaction,
+  id: string,
+  days: Iterable<UtcDay>,
+): Promise<Bottle | undefined> {
+  for (const day of days) {
+    const { bottles } = await transaction.readDay(day);
+    const match = bottles.find((bottle) => bottle.id === id);
+    if (match) return match;
+  }
+  return undefined;
+}
+
+/**
+ * `bottle` may be stale. If it has moved to another day, a full scan finds it. If a widget or
+ * watch undo removed it while its form was open, the change inserts it again.
+ */
 export async function changeBottle(
   transaction: Transaction,
-  ref: BottleRef,
+  bottle: Bottle,
   changes: BottleChanges,
 ): Promise<void> {
-  const stored = await removeBottle(transaction, ref);
-  if (!stored || !isLive(stored)) throw new BottleGoneError(ref.id);
-  await putBottle(transaction, reviseBottle(stored, changes, transaction.now));
+  const current =
+    (await findBottle(transaction, bottle.id, [utcDayOf(bottle.loggedAt)])) ??
+    (await findBottle(transaction, bottle.id, daysNewestFirst(transaction.index.used))) ??
+    bottle;
+  await removeBottle(transaction, current);
+  await putBottle(transaction, reviseBottle(current, changes, transaction.now));
 }
 
 export async function purgeTombstones(transaction: Transaction): Promise<void> {

@@ -31,8 +31,8 @@ export interface LoggingState {
   retryFailedLog: () => Promise<LogOutcome>;
   /** A form's log. The form shows a failure itself, and retries with the same id. */
   logDetailed: (id: string, details: BottleDetails) => Promise<LogOutcome>;
-  editBottle: (ref: BottleRef, changes: Partial<BottleDetails>) => Promise<void>;
-  deleteBottle: (ref: BottleRef) => Promise<void>;
+  editBottle: (bottle: Bottle, changes: Partial<BottleDetails>) => Promise<void>;
+  deleteBottle: (bottle: Bottle) => Promise<void>;
   /** Resolves to whether the toast's bottle was removed. */
   undo: () => Promise<boolean>;
   /** Withdraws the offer of Undo early. A failure stays until the user has seen it. */
@@ -68,10 +68,10 @@ export function createLoggingStore(
       if (lastTap?.bottle.id === id) lastTap = null;
     }
 
-    async function change(ref: BottleRef, changes: BottleChanges): Promise<void> {
-      await transact((transaction) => changeBottle(transaction, ref, changes));
-      forgetTap(ref);
-      if (get().toast?.bottle.id === ref.id) showToast(null);
+    async function updateBottle(bottle: Bottle, changes: BottleChanges): Promise<void> {
+      await transact((transaction) => changeBottle(transaction, bottle, changes));
+      forgetTap(bottle);
+      if (get().toast?.bottle.id === bottle.id) showToast(null);
     }
 
     async function save(bottle: Bottle): Promise<LogOutcome> {
@@ -124,8 +124,8 @@ export function createLoggingStore(
         currentAccess().canLog
           ? save(createBottle({ id, source: 'phone', ...details }, now()))
           : 'blocked',
-      editBottle: change,
-      deleteBottle: (ref) => change(ref, { deletedAt: new Date(now()).toISOString() }),
+      editBottle: updateBottle,
+      deleteBottle: (bottle) => updateBottle(bottle, { deletedAt: new Date(now()).toISOString() }),
       undo: async () => {
         const bottle = get().toast?.bottle;
         if (!bottle) return false;

@@ -130,3 +130,11 @@ test('the index lists exactly the days in use, newest first', () => {
     ),
   );
 });
+
+test('an edit through a stale copy of a moved bottle does not duplicate it', async () => {
+  await app.logAt(NOW);
+  const [staleBottle] = app.journal().recent;
+  await app.logging().editBottle(staleBottle, { loggedAt: toLocalIso(NOW - 9 * DAY_MS) });
+  await app.logging().editBottle(staleBottle, { amountMl: 90 });
+  expect(storedBottles(storage)).toMatchObject([{ amountMl: 90 }]);
+});
