@@ -7,7 +7,7 @@ import type { Submission } from './useSubmit';
 interface SubmitButtonProps {
   label: string;
   look?: 'main' | 'destructive' | 'plain';
-  submission: Submission;
+  submission: Pick<Submission, 'hasFailed' | 'submit'>;
 }
 
 /** Turns into Retry, under a message, when its write has failed. */

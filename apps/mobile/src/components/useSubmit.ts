@@ -4,22 +4,27 @@ export type SubmitResult = 'done' | 'stay' | 'failed';
 
 export interface Submission {
   hasFailed: boolean;
+  isPending: () => boolean;
   submit: () => void;
 }
 
-/** Runs a form's action once, however often it is tapped, unless it fails or asks to stay. */
+/** Ignores `submit` while `action` is pending, and after it has resolved to "done". */
 export function useSubmit(action: () => Promise<SubmitResult>, onDone?: () => void): Submission {
-  const isSpent = useRef(false);
+  const status = useRef<SubmitResult | 'idle' | 'pending'>('idle');
   const [hasFailed, setFailed] = useState(false);
 
-  async function run(): Promise<void> {
-    if (isSpent.current) return;
-    isSpent.current = true;
-    const result = await action().catch(() => 'failed');
-    isSpent.current = result === 'done';
+  async function runAction(): Promise<void> {
+    if (status.current === 'pending' || status.current === 'done') return;
+    status.current = 'pending';
+    const result = await action().catch((): SubmitResult => 'failed');
+    status.current = result;
     setFailed(result === 'failed');
     if (result === 'done') onDone?.();
   }
 
-  return { hasFailed, submit: () => void run() };
+  return {
+    hasFailed,
+    isPending: () => status.current === 'pending',
+    submit: () => void runAction(),
+  };
 }

@@ -68,12 +68,18 @@ export function BottleFormSheet(props: BottleFormSheetProps): ReactNode {
     return onSubmit({ amountMl, loggedAt, note: toStoredNote(note) });
   }, close);
 
-  const hasNewNote = toStoredNote(note) !== (original?.note ?? null);
+  function requestClose(): void {
+    // The form must stay mounted to report a failure of the pending write.
+    if (submission.isPending()) return;
+    const hasUnsavedNote = toStoredNote(note) !== (original?.note ?? null);
+    if (hasUnsavedNote) navigation.navigate('DiscardNote');
+    else close();
+  }
 
   return (
     <Sheet
       title={title}
-      onClose={hasNewNote ? () => navigation.navigate('DiscardNote') : close}
+      onClose={requestClose}
       footer={
         <>
           <SubmitButton label={submitLabel} submission={submission} />
