@@ -16,6 +16,7 @@ interface Look {
 
 const LOOKS = {
   hero: { height: 104, type: 'headline', text: 'onAction', fill: 'action' },
+  compactHero: { height: 96, type: 'title', text: 'onAction', fill: 'action' },
   main: { height: 60, type: 'heading', text: 'onAction', fill: 'action' },
   outlined: { height: 52, type: 'heading', text: 'brand', border: 'brand' },
   destructive: { height: 60, type: 'heading', text: 'page', fill: 'danger' },

@@ -2,6 +2,7 @@ import { space } from '@milkmark/theme';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BrandMark } from '../../components/BrandMark';
+import { useIsShortScreen } from '../../components/screenMetrics';
 import { Typography } from '../../components/Typography';
 import { useFormats } from '../../i18n/useFormats';
 import { useTodayStart } from '../../store/hooks';
@@ -11,6 +12,10 @@ export function HomeHeader(): ReactNode {
   const formats = useFormats();
   const { hasLargeText } = useTheme();
   const todayStart = useTodayStart();
+  const isShortScreen = useIsShortScreen();
+
+  // The header would push the time since under the toast.
+  if (isShortScreen && hasLargeText) return null;
   return (
     <View style={styles.header}>
       <BrandMark size={30} />

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { PillButton } from '../../components/PillButton';
+import { useIsShortScreen } from '../../components/screenMetrics';
 import { useFormats } from '../../i18n/useFormats';
 import { useLogging, useSettings } from '../../store/hooks';
 import { LogToast } from './LogToast';
@@ -16,12 +17,13 @@ export function LogButtons(): ReactNode {
   const { unit, usualAmountMl } = useSettings();
   const logUsual = useLogging((logging) => logging.logUsual);
   const giveFeedback = useLogFeedback();
+  const isShortScreen = useIsShortScreen();
 
   return (
     <View>
       <LogToast gap={space.xl} />
       <PillButton
-        look="hero"
+        look={isShortScreen ? 'compactHero' : 'hero'}
         icon="plus"
         label={t('glance.logAmount', { amount: formats.amount(usualAmountMl, unit) })}
         accessibilityHint={t('home.logHint', { amount: formats.spokenAmount(usualAmountMl, unit) })}

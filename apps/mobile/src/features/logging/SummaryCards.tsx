@@ -96,6 +96,6 @@ const styles = StyleSheet.create({
   cards: { gap: space.md },
   sideBySide: { flexDirection: 'row' },
   half: { flex: 1 },
-  card: { flexGrow: 1, gap: 2, padding: space.lg },
+  card: { flexGrow: 1, justifyContent: 'space-between', gap: 2, padding: space.lg },
   empty: { marginTop: 'auto' },
 });
