@@ -1,7 +1,7 @@
 import type { Appearance } from '@milkmark/core';
 import { darkTheme, lightTheme } from '@milkmark/theme';
 import { useEffect, useMemo, type ReactNode } from 'react';
-import { StatusBar, useColorScheme } from 'react-native';
+import { useColorScheme } from 'react-native';
 import { useServices } from '../ServicesContext';
 import { ThemeContext } from './useTheme';
 
@@ -29,10 +29,5 @@ export function ThemeProvider({ appearance, children }: ThemeProviderProps): Rea
     [isDark, textScale],
   );
 
-  return (
-    <ThemeContext value={theme}>
-      <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
-      {children}
-    </ThemeContext>
-  );
+  return <ThemeContext value={theme}>{children}</ThemeContext>;
 }
