@@ -1,38 +1,13 @@
 import { createRoot } from 'react-dom/client';
 import { chooseLanguage } from '../../src/i18n/translations';
 import { launch } from '../../src/launch';
-import { createLocalSubscription, MANAGEMENT_STAND_IN } from '../localSubscription';
-import { browserCompanions } from './adapters/browserCompanions';
-import { BrowserDatePicker } from './adapters/BrowserDatePicker';
-import { applyAppearance, useTextScale } from './adapters/browserDisplay';
-import { browserFiles } from './adapters/browserFiles';
-import { onLink } from './adapters/browserLinks';
-import { BrowserModalLayer } from './adapters/BrowserModalLayer';
-import { browserRegion } from './adapters/browserRegion';
-import { browserStorage } from './adapters/browserStorage';
+import { browserServices } from './browserServices';
 import { inOnlyTab } from './inOnlyTab';
 import { DevPanel } from './panel/DevPanel';
 import { standIns } from './standInState';
 
 inOnlyTab(() => {
-  const { Root, stores } = launch({
-    now: () => Date.now(),
-    storage: browserStorage,
-    region: browserRegion,
-    companions: browserCompanions,
-    files: browserFiles,
-    subscription: createLocalSubscription(
-      browserStorage,
-      () => standIns.getState().storeMood,
-      () => alert(MANAGEMENT_STAND_IN),
-    ),
-    DatePicker: BrowserDatePicker,
-    ModalLayer: BrowserModalLayer,
-    playLogHaptic: () => undefined,
-    applyAppearance,
-    useTextScale,
-    onLink,
-  });
+  const { Root, stores } = launch(browserServices);
 
   standIns.subscribe(({ isAppInBackground }, previous) => {
     if (isAppInBackground === previous.isAppInBackground) return;
