@@ -51,6 +51,29 @@ for (const textSize of [100, 200]) {
   });
 }
 
+test.describe('a swiped row', () => {
+  test.beforeEach(async ({ phone }) => {
+    await phone.completeOnboarding();
+    await phone.logOtherAmount({ amount: '80', time: '2027-01-06T20:00' });
+    await phone.getButton('Log 120 ml').click();
+    await phone.getTab('History').click();
+    await phone.swipeRow(phone.rows.first());
+    await expect(phone.getButton('Delete')).toBeVisible();
+  });
+
+  test('closes on a tap, without opening Edit Bottle', async ({ phone }) => {
+    await phone.rows.first().click({ force: true });
+    await expect(phone.getButton('Delete')).toBeHidden();
+    await expect(phone.sheet).toBeHidden();
+  });
+
+  test('closes when another day is selected', async ({ phone }) => {
+    await phone.getButton('Previous day').click();
+    await expect(phone.rows).toHaveText([/80 ml/]);
+    await expect(phone.getButton('Delete')).toBeHidden();
+  });
+});
+
 test('a second tab takes the app over, so two copies never write', async ({
   page,
   phone,

@@ -3,8 +3,7 @@ import { space } from '@milkmark/theme';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Pressable } from 'react-native-gesture-handler';
+import { Pressable, StyleSheet } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { SwipeRow } from '../../components/SwipeRow';
 import { Tappable } from '../../components/Tappable';
@@ -26,10 +25,11 @@ export function BottleRow({ bottle }: { bottle: Bottle }): ReactNode {
 
   return (
     <SwipeRow
-      renderAction={(close) => (
+      itemId={bottle.id}
+      renderAction={(closeAction) => (
         <Tappable
           onPress={() => {
-            close();
+            closeAction();
             askToDelete();
           }}
           style={[styles.delete, { backgroundColor: colors.danger }]}
@@ -40,22 +40,24 @@ export function BottleRow({ bottle }: { bottle: Bottle }): ReactNode {
           </Typography>
         </Tappable>
       )}
-    >
-      <Pressable
-        testID="bottle-row"
-        accessibilityRole="button"
-        accessibilityLabel={spoken.filter(Boolean).join(', ')}
-        accessibilityHint={t('edit.hint')}
-        accessibilityActions={[{ name: 'delete', label: t('action.delete') }]}
-        onAccessibilityAction={askToDelete}
-        onPress={() => navigation.navigate('EditBottle', { bottle })}
-        style={({ pressed }) => ({ backgroundColor: pressed ? colors.tint : colors.card })}
-      >
-        <BottleLine when={time} amountMl={bottle.amountMl} note={bottle.note}>
-          <Icon name="chevron-right" color="soft" />
-        </BottleLine>
-      </Pressable>
-    </SwipeRow>
+      renderContent={(isActionVisible) => (
+        <Pressable
+          disabled={isActionVisible}
+          testID="bottle-row"
+          accessibilityRole="button"
+          accessibilityLabel={spoken.filter(Boolean).join(', ')}
+          accessibilityHint={t('edit.hint')}
+          accessibilityActions={[{ name: 'delete', label: t('action.delete') }]}
+          onAccessibilityAction={askToDelete}
+          onPress={() => navigation.navigate('EditBottle', { bottle })}
+          style={({ pressed }) => ({ backgroundColor: pressed ? colors.tint : colors.card })}
+        >
+          <BottleLine when={time} amountMl={bottle.amountMl} note={bottle.note}>
+            <Icon name="chevron-right" color="soft" />
+          </BottleLine>
+        </Pressable>
+      )}
+    />
   );
 }
 

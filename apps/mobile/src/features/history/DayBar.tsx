@@ -1,6 +1,6 @@
 import type { DaySummary } from '@milkmark/core';
 import { space } from '@milkmark/theme';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Tappable } from '../../components/Tappable';
@@ -19,7 +19,12 @@ interface DayBarProps {
   onSelect: (instant: number) => void;
 }
 
-export function DayBar({ summary, weekMaxMl, isSelected, onSelect }: DayBarProps): ReactNode {
+export const DayBar = memo(function DayBar({
+  summary,
+  weekMaxMl,
+  isSelected,
+  onSelect,
+}: DayBarProps): ReactNode {
   const { t } = useTranslation();
   const formats = useFormats();
   const { colors } = useTheme();
@@ -50,7 +55,7 @@ export function DayBar({ summary, weekMaxMl, isSelected, onSelect }: DayBarProps
       </Typography>
     </Tappable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   column: { flex: 1, height: 108, alignItems: 'center', justifyContent: 'flex-end', gap: space.xs },

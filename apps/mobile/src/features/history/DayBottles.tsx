@@ -18,8 +18,9 @@ export function DayBottles({ bottles }: { bottles: Bottle[] }): ReactNode {
   }
   return (
     <RowGroup>
-      {bottles.map((bottle) => (
-        <BottleRow key={bottle.id} bottle={bottle} />
+      {/* Index keys recycle the rows between days, because mounting a gesture handler is slow. */}
+      {bottles.map((bottle, index) => (
+        <BottleRow key={index} bottle={bottle} />
       ))}
     </RowGroup>
   );
