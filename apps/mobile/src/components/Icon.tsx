@@ -3,7 +3,7 @@ import {
   MaterialDesignIcons,
   type MaterialDesignIconsIconName,
 } from '@react-native-vector-icons/material-design-icons/static';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTheme } from '../theme/useTheme';
 
 export type IconName = MaterialDesignIconsIconName;
@@ -14,7 +14,7 @@ interface IconProps {
   size?: number;
 }
 
-export function Icon({ name, color = 'brand', size = 22 }: IconProps): ReactNode {
+export const Icon = memo(function Icon({ name, color = 'brand', size = 22 }: IconProps): ReactNode {
   const { colors } = useTheme();
   return <MaterialDesignIcons aria-hidden name={name} size={size} color={colors[color]} />;
-}
+});

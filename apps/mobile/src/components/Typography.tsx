@@ -1,5 +1,5 @@
 import type { ColorName, TypeStyleName } from '@milkmark/theme';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import { useTheme, useTypeStyle } from '../theme/useTheme';
 
@@ -9,11 +9,10 @@ interface TypographyProps extends TextProps {
   centered?: boolean;
 }
 
-export function Typography({
+export const Typography = memo(function Typography({
   variant = 'body',
   color = 'ink',
   centered,
-
   style,
   ...textProps
 }: TypographyProps): ReactNode {
@@ -26,7 +25,7 @@ export function Typography({
       {...textProps}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   centered: { textAlign: 'center' },

@@ -3,7 +3,6 @@ import { z } from 'zod/v3';
 
 /** Proof that a widget or watch log arrived. It outlives the bottle, so a repeat adds nothing. */
 const deliverySchema = pendingLogSchema.extend({ undoDelivered: z.boolean() });
-export type Delivery = z.infer<typeof deliverySchema>;
 
 export const dayRecordSchema = z.object({
   bottles: z.array(bottleSchema),

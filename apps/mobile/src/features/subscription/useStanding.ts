@@ -10,14 +10,15 @@ interface Standing {
 
 export function useStanding(): Standing {
   const { trialStartedAt } = useSettings();
-  const now = useClock((clock) => clock.now);
-  const entitlement = useJournal((journal) => journal.entitlement);
+  const plan = useJournal((journal) => journal.entitlement?.plan ?? 'none');
   const currentAccess = useSubscription((subscription) => subscription.currentAccess);
-  const { status } = currentAccess();
-  const plan = entitlement?.plan ?? 'none';
+  // The clock store updates every minute and after every write. Selecting primitives avoids a
+  // render each time.
+  const status = useClock(() => currentAccess().status);
+  const daysLeft = useClock((clock) => trialDaysLeft(trialStartedAt, clock.now));
   return {
     status: status === 'expired' && plan !== 'none' ? 'lapsed' : status,
     plan,
-    daysLeft: trialDaysLeft(trialStartedAt, now),
+    daysLeft,
   };
 }
