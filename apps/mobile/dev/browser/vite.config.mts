@@ -26,6 +26,8 @@ export default defineConfig(({ mode }) => {
   const define = { global: 'globalThis', __DEV__: String(mode !== 'production') };
   return {
     root: import.meta.dirname,
+    // Vite allows one server per cache, and the journeys can run beside `npm run dev`.
+    cacheDir: `../../node_modules/.vite/${mode}`,
     plugins: [createWorkletsPlugin([LIBRARY_FILES, APP_FILES]), react()],
     define,
     resolve: { extensions, alias: [{ find: /^react-native$/, replacement: 'react-native-web' }] },

@@ -1,9 +1,9 @@
-export const ABSENT = 'absent';
+const ABSENT = 'absent';
 
 /** Each bottle of a run has a unique integer amount, and edits change only its decimal. */
 export const getBottleKey = ({ amountMl }) => Math.floor(amountMl);
 
-export const serializeBottle = ({ amountMl, loggedAt }) => `${amountMl} at ${Date.parse(loggedAt)}`;
+const serializeBottle = ({ amountMl, loggedAt }) => `${amountMl} at ${Date.parse(loggedAt)}`;
 
 /**
  * Maps each bottle to its allowed states. A confirmed action leaves exactly one. An action that

@@ -18,7 +18,7 @@ export default defineConfig({
   },
   webServer: {
     // Vite moves to the next free port, and Playwright reads the address that it prints.
-    command: 'npm run dev -- --port 5273',
+    command: 'npm run dev -- --mode test --port 5273',
     cwd: '../../../..',
     env: { NO_COLOR: '1', FORCE_COLOR: '0' },
     wait: { stdout: /(?<playwright_test_base_url>http:\/\/127\.0\.0\.1:\d+)/ },
