@@ -37,7 +37,7 @@ export function IconRow({
         )}
       </View>
       <View style={[styles.content, hasLargeText && styles.wrapping]}>
-        <Typography variant="label" style={styles.label}>
+        <Typography variant="label" style={[styles.label, !hasLargeText && styles.inlineLabel]}>
           {label}
         </Typography>
         {children}
@@ -74,4 +74,6 @@ const styles = StyleSheet.create({
   content: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.xs },
   wrapping: { flexWrap: 'wrap', paddingVertical: space.sm },
   label: { flexGrow: 1, flexShrink: 1 },
+  // The label wraps, so that the value beside it stays on one line.
+  inlineLabel: { flexBasis: 0 },
 });

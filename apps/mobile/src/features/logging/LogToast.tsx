@@ -37,7 +37,7 @@ function ToastBar({ toast }: { toast: Toast }): ReactNode {
       role={canUndo ? undefined : 'alert'}
       style={[
         styles.bar,
-        { backgroundColor: colors.card, borderColor: colors.line, boxShadow: floatingShadow },
+        { backgroundColor: colors.card, borderColor: colors.edge, boxShadow: floatingShadow },
       ]}
     >
       <Icon
