@@ -1,6 +1,6 @@
 import { radii, space } from '@milkmark/theme';
 import { useIsFocused } from '@react-navigation/native';
-import { useDeferredValue, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/Icon';
@@ -65,8 +65,7 @@ function ToastBar({ toast }: { toast: Toast }): ReactNode {
 /** Takes no room, and floats `gap` above its place, so that nothing moves when it appears. */
 export function LogToast({ gap = space.lg }: { gap?: number }): ReactNode {
   const isFocused = useIsFocused();
-  // Deferred, so that mounting the toast does not delay the frame with the new total.
-  const toast = useDeferredValue(useLogging((logging) => (isFocused ? logging.toast : null)));
+  const toast = useLogging((logging) => (isFocused ? logging.toast : null));
   return (
     <View>
       <View aria-live="polite" style={[styles.floating, { bottom: gap }]}>
