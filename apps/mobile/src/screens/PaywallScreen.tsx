@@ -11,14 +11,14 @@ import { LegalLinks } from '../features/subscription/LegalLinks';
 import { PlanOption } from '../features/subscription/PlanOption';
 import { StoreMessage } from '../features/subscription/StoreMessage';
 import { usePaywall } from '../features/subscription/usePaywall';
-import { useStanding } from '../features/subscription/useStanding';
+import { useSubscriptionStatus } from '../features/subscription/useSubscriptionStatus';
 import type { ScreenProps } from './routes';
 
 const PLANS: Plan[] = ['annual', 'monthly'];
 
 export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactNode {
   const { t } = useTranslation();
-  const { status, daysLeft } = useStanding();
+  const { status, daysLeft } = useSubscriptionStatus();
   const { prices, news, isBuying, isRestoring, retryPrices, subscribe, restore } = usePaywall();
   const [chosen, setChosen] = useState<Plan>('annual');
 

@@ -30,7 +30,7 @@ for (const [locale, width, height, textSize] of [
   test.describe(`${locale} at ${width}×${height} with ${textSize}% text`, () => {
     test.use({ locale, viewport: { width, height } });
 
-    test('nothing is cut off, and every target is 44 pt', async ({ page, phone }) => {
+    test('no screen has clipped text or a target under 44 pt', async ({ page, phone }) => {
       await phone.setTextSize(textSize);
       await visitAllScreens(phone, locale.slice(0, 2), async (name) => {
         expect.soft(await page.evaluate(findLayoutViolations), name).toEqual([]);
@@ -39,10 +39,7 @@ for (const [locale, width, height, textSize] of [
   });
 }
 
-test('a sheet takes focus, holds it, closes on Escape and gives it back', async ({
-  page,
-  phone,
-}) => {
+test('a sheet traps focus, and Escape closes it and restores focus', async ({ page, phone }) => {
   await phone.completeOnboarding();
   await phone.getButton('Log 120 ml').click();
   await phone.getTab('History').click();

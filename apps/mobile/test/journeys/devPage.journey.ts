@@ -42,7 +42,7 @@ test('a widget log waits while the app is in the background, and its link opens 
   await phone.expectText('today-total', '120 ml 1 bottle');
 });
 
-test('check 11: after the trial, Log opens the Paywall, and a purchase lets it through', async ({
+test('check 11: after the trial, Log opens the Paywall, and a purchase allows logging', async ({
   page,
   phone,
 }) => {

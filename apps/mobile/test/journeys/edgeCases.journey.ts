@@ -74,7 +74,7 @@ test.describe('a swiped row', () => {
   });
 });
 
-test('a second tab takes the app over, so two copies never write', async ({
+test('a second tab deactivates the first, so there is one writer', async ({
   page,
   phone,
   context,

@@ -9,12 +9,12 @@ import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
 import { useSubscription } from '../../store/hooks';
 import { StoreMessage, type StoreNews } from './StoreMessage';
-import { useStanding } from './useStanding';
+import { useSubscriptionStatus } from './useSubscriptionStatus';
 
 export function SubscriptionSection(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { status, plan, daysLeft } = useStanding();
+  const { status, plan, daysLeft } = useSubscriptionStatus();
   const { isOffered, running, restore, openManagement } = useSubscription((state) => state);
   const [news, setNews] = useState<StoreNews>('done');
 

@@ -1,14 +1,14 @@
 import { trialDaysLeft, type Access, type Entitlement } from '@milkmark/core';
 import { useClock, useJournal, useSettings, useSubscription } from '../../store/hooks';
 
-interface Standing {
+interface SubscriptionStatus {
   /** "lapsed" is an expired subscription, and "expired" an expired trial. */
   status: Access['status'] | 'lapsed';
   plan: Entitlement['plan'];
   daysLeft: number;
 }
 
-export function useStanding(): Standing {
+export function useSubscriptionStatus(): SubscriptionStatus {
   const { trialStartedAt } = useSettings();
   const plan = useJournal((journal) => journal.entitlement?.plan ?? 'none');
   const currentAccess = useSubscription((subscription) => subscription.currentAccess);
