@@ -37,19 +37,12 @@ export async function putBottle(transaction: Transaction, bottle: Bottle): Promi
   transaction.writeDay(day, { ...record, bottles: [...others, bottle] });
 }
 
-/** Leaves no tombstone. Resolves to the bottle as it was stored. */
-export async function removeBottle(
-  transaction: Transaction,
-  ref: BottleRef,
-): Promise<Bottle | undefined> {
+/** Leaves no tombstone. */
+export async function removeBottle(transaction: Transaction, ref: BottleRef): Promise<void> {
   const day = utcDayOf(ref.loggedAt);
   const record = await transaction.readDay(day);
-  const stored = record.bottles.find(({ id }) => id === ref.id);
-  if (stored) {
-    const bottles = record.bottles.filter((bottle) => bottle !== stored);
-    transaction.writeDay(day, { ...record, bottles });
-  }
-  return stored;
+  const bottles = record.bottles.filter(({ id }) => id !== ref.id);
+  if (bottles.length < record.bottles.length) transaction.writeDay(day, { ...record, bottles });
 }
 
 async function findBottle(

@@ -1,14 +1,13 @@
+import { createPendingPromise, flushMicrotasks } from '../support/promises';
+
 const READ_FAULTS = ['failure', 'stall'];
 const WRITE_FAULTS = [...READ_FAULTS, 'failureAfterWrite', 'killBeforeWrite', 'killAfterWrite'];
 
-export const waitForNextTick = () => new Promise(setImmediate);
-
 /** Returns a `MemoryStorage.around` hook that faults one call in three and counts each fault. */
 export function createFaultInjector(random, faultCounts, onKill) {
-  // A killed process never continues, so its pending call never settles.
   function killProcess() {
     onKill();
-    return new Promise(() => {});
+    return createPendingPromise();
   }
 
   return async (callType, performCall) => {
@@ -18,7 +17,7 @@ export function createFaultInjector(random, faultCounts, onKill) {
 
     switch (fault) {
       case 'stall':
-        await waitForNextTick();
+        await flushMicrotasks();
         return performCall();
       case 'failure':
         throw new Error(`Injected ${callType} failure`);

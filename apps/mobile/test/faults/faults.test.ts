@@ -3,7 +3,8 @@ import { seededRandom } from '../../dev/seededRandom';
 import { headlessApp, NOW, storedBottles } from '../support/headlessApp';
 import { MemoryCompanions } from '../support/memoryCompanions';
 import { MemoryStorage } from '../support/memoryStorage';
-import { createFaultCounts, createFaultInjector, waitForNextTick } from './faultInjector';
+import { flushMicrotasks } from '../support/promises';
+import { createFaultCounts, createFaultInjector } from './faultInjector';
 import { ReferenceModel } from './referenceModel';
 import { USER_ACTIONS } from './userActions';
 
@@ -16,7 +17,7 @@ async function advanceTimersUntilSettled(promise) {
   const result = promise.finally(() => (isSettled = true));
   while (!isSettled) {
     jest.advanceTimersByTime(1);
-    await waitForNextTick();
+    await flushMicrotasks();
   }
   await result;
 }

@@ -1,10 +1,7 @@
 import { isLive, newestFirst } from '@milkmark/core';
-import { waitForNextTick } from '../faults/faultInjector';
 import { headlessApp, NOW, storedBottles } from '../support/headlessApp';
 import { MemoryStorage } from '../support/memoryStorage';
-
-/** A killed process never continues, so its pending calls never settle. */
-const hangForever = () => new Promise(() => {});
+import { createPendingPromise, flushMicrotasks } from '../support/promises';
 
 /** The real TypeScript stores and the real Swift code, with a network that the test controls. */
 export class SimulatedDevices {
@@ -69,7 +66,7 @@ export class SimulatedDevices {
     void action(this.app);
     do {
       await Promise.all(this.pendingCalls);
-      await waitForNextTick();
+      await flushMicrotasks();
     } while (this.pendingCalls.size > 0);
   }
 
@@ -94,7 +91,7 @@ export class SimulatedDevices {
       this.pendingCalls.add(call);
       const result = await call;
       this.pendingCalls.delete(call);
-      return this.app === app ? result : hangForever();
+      return this.app === app ? result : createPendingPromise();
     };
     const trackEffect = (performEffect) =>
       trackCall(async () => {
